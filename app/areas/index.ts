@@ -1,0 +1,26 @@
+import type { Area } from './area';
+import { calmArea } from './calm';
+import { companionArea } from './companion';
+import { coreArea } from './core';
+import { dosesArea } from './doses';
+import { journalArea } from './journal';
+import { proArea } from './pro';
+import { remindersArea } from './reminders';
+import { reportArea } from './report';
+import { roomsArea } from './rooms';
+import { tasksArea } from './tasks';
+import { timerArea } from './timer';
+
+export const areas: Area[] = [
+    coreArea,
+    tasksArea,
+    roomsArea,
+    timerArea,
+    companionArea,
+    dosesArea,
+    remindersArea,
+    reportArea,
+    journalArea,
+    calmArea,
+    proArea,
+];

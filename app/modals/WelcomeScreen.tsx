@@ -1,0 +1,28 @@
+import { changeSettings } from '@entities/settings/settings';
+import { LookPickers } from '@features/choose-look/LookPickers';
+import { useAction } from '@shared/lib/feedback/useAction';
+import { Button } from '@shared/ui/Button';
+import { Screen } from '@shared/ui/Screen';
+import { Text } from '@shared/ui/Text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function WelcomeScreen(): ReactNode {
+    const { t } = useTranslation();
+    const start = useAction(() => changeSettings({ welcomed: true }));
+    return (
+        <Screen
+            variant="tab"
+            title={t('welcome.title')}
+            footer={<Button size="lg" label={t('welcome.start')} testID="welcome-start" onPress={start} />}
+        >
+            <Text variant="display" className="text-center">
+                {t('welcome.headline')}
+            </Text>
+            <Text tone="muted" className="text-center">
+                {t('welcome.promise')}
+            </Text>
+            <LookPickers />
+        </Screen>
+    );
+}

@@ -1,0 +1,67 @@
+import { useStack } from '@shared/lib/navigation';
+import { useFromMoment } from '@shared/lib/time/clock';
+import { wallClock, type Moment } from '@shared/lib/time/zone';
+import { Appear } from '@shared/ui/Appear';
+import { Tile } from '@shared/ui/Card';
+import { Row, RowGroup } from '@shared/ui/Rows';
+import { Screen } from '@shared/ui/Screen';
+import { AdSlot } from '@widgets/ad-slot/AdSlot';
+import { Meadow } from '@widgets/meadow/Meadow';
+import { NextDose } from '@widgets/next-dose/NextDose';
+import { TaskCard } from '@widgets/task-card/TaskCard';
+import { TodaysRoutines } from '@widgets/todays-routines/TodaysRoutines';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function partOfDay({ now, zone }: Moment): 'night' | 'morning' | 'afternoon' | 'evening' {
+    const { time } = wallClock(now, zone);
+    if (time < '04:00') return 'night';
+    if (time < '12:00') return 'morning';
+    return time < '18:00' ? 'afternoon' : 'evening';
+}
+
+export function HomeScreen(): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useStack();
+    return (
+        <Screen variant="tab" title={t(`home.greeting.${useFromMoment(partOfDay)}`)}>
+            <View className="gap-3">
+                <Meadow />
+                <TaskCard />
+                <NextDose />
+                <Appear order={1}>
+                    <RowGroup>
+                        <Row
+                            icon="grid"
+                            label={t('home.rooms')}
+                            hint={t('home.roomsHint')}
+                            testID="home-rooms"
+                            onPress={() => navigation.navigate('Rooms')}
+                        />
+                    </RowGroup>
+                </Appear>
+                <Appear order={2}>
+                    <View className="flex-row gap-3">
+                        <Tile
+                            icon="headphones"
+                            title={t('home.sounds')}
+                            hint={t('home.soundsHint')}
+                            testID="home-sounds"
+                            onPress={() => navigation.navigate('Sounds')}
+                        />
+                        <Tile
+                            icon="wind"
+                            title={t('home.meditation')}
+                            hint={t('home.meditationHint')}
+                            testID="home-meditation"
+                            onPress={() => navigation.navigate('Meditation')}
+                        />
+                    </View>
+                </Appear>
+                <TodaysRoutines />
+                <AdSlot />
+            </View>
+        </Screen>
+    );
+}

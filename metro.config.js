@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// A module runs when it is first used, so screens that are not open cost nothing at start-up.
+config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withNativeWind(config, { input: './app/global.css', inlineRem: 16 });

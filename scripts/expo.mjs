@@ -1,0 +1,18 @@
+// Runs Expo's command line without its online services, and with tree shaking for exports.
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+
+const args = process.argv.slice(2);
+const shaking = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
+// The Hermes compiler for Linux is built for x64 only.
+const lacksHermes = process.platform === 'linux' && process.arch !== 'x64' && args.includes('ios');
+
+const { status } = spawnSync(
+    process.execPath,
+    [createRequire(import.meta.url).resolve('expo/bin/cli'), ...args, ...(lacksHermes ? ['--no-bytecode'] : [])],
+    {
+        stdio: 'inherit',
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...(args[0] === 'export' && shaking), ...process.env },
+    }
+);
+process.exit(status ?? 1);

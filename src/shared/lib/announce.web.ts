@@ -1,0 +1,1 @@
+export const announce = (text: string): void => (document as { ariaNotify?(text: string): void }).ariaNotify?.(text);

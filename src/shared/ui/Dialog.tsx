@@ -1,0 +1,71 @@
+import { announce } from '@shared/lib/announce';
+import { currentQuestion } from '@shared/lib/feedback/ask';
+import { useSignal } from '@shared/lib/signal';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+interface Props {
+    title: string;
+    message?: string;
+    /** Shown over the title. */
+    picture?: ReactNode;
+    onDismiss: () => void;
+    children: ReactNode;
+}
+
+/** Open for as long as it is mounted. For a plain question, call `ask`. */
+export function Dialog({ title, message, picture, onDismiss, children }: Props): ReactNode {
+    useEffect(() => announce(title), [title]);
+    return (
+        <Overlay>
+            <Scrim onDismiss={onDismiss} />
+            <View
+                role="dialog"
+                aria-modal
+                aria-label={title}
+                onAccessibilityEscape={onDismiss}
+                className="mx-5 my-auto max-h-[85%] rounded-3xl border border-line bg-page"
+            >
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 p-6">
+                    {picture}
+                    <Text role="heading" variant="heading" className="text-center">
+                        {title}
+                    </Text>
+                    {message ? (
+                        <Text tone="muted" className="text-center">
+                            {message}
+                        </Text>
+                    ) : null}
+                    <View className="mt-3 gap-2">{children}</View>
+                </ScrollView>
+            </View>
+        </Overlay>
+    );
+}
+
+/** Shows what `ask` asks. */
+export function QuestionHost(): ReactNode {
+    const { t } = useTranslation();
+    const question = useSignal(currentQuestion);
+    if (!question) return null;
+    const { title, message, answers, dismiss = t('common.cancel'), settle } = question;
+    return (
+        <Dialog title={title} message={message} onDismiss={() => settle()}>
+            {answers.map(({ value, label, testID }, index) => (
+                <Button
+                    key={value}
+                    label={label}
+                    testID={testID}
+                    variant={index ? 'outlined' : 'filled'}
+                    onPress={() => settle(value)}
+                />
+            ))}
+            {dismiss && <Button variant="quiet" label={dismiss} onPress={() => settle()} />}
+        </Dialog>
+    );
+}

@@ -1,0 +1,93 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { classes } from './classes';
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Text } from './Text';
+
+export function GroupHeading({ children, className }: { children: string; className?: string }): ReactNode {
+    return (
+        <Text role="heading" aria-level={2} variant="overline" tone="muted" className={classes('px-1', className)}>
+            {children}
+        </Text>
+    );
+}
+
+/** Rounded rows under a small capital heading. */
+export function RowGroup({ heading, children }: { heading?: string; children: ReactNode }): ReactNode {
+    return (
+        <View className="gap-2">
+            {heading ? <GroupHeading>{heading}</GroupHeading> : null}
+            <View className="overflow-hidden rounded-3xl bg-card">
+                {Children.map(Children.toArray(children), (row, index) => (
+                    <View className={index ? 'border-t border-page' : ''}>{row}</View>
+                ))}
+            </View>
+        </View>
+    );
+}
+
+interface RowProps extends TapProps {
+    label: string;
+    hint?: string;
+    icon?: IconName;
+    /** Grey text at the end. */
+    value?: string;
+    /** In place of the chevron; null for an action that opens nothing. */
+    end?: ReactNode;
+}
+
+export function Row({ label, hint, icon, value, end, className, ...props }: RowProps): ReactNode {
+    const layout = classes('min-h-14 flex-row items-center gap-4 px-5 py-3', className);
+    const content = (
+        <>
+            {icon && <Icon name={icon} color="muted" />}
+            <View className="flex-1">
+                <Text>{label}</Text>
+                {hint ? (
+                    <Text variant="small" tone="muted">
+                        {hint}
+                    </Text>
+                ) : null}
+            </View>
+            {value ? (
+                <Text variant="small" tone="muted" className="max-w-[45%] text-right">
+                    {value}
+                </Text>
+            ) : null}
+            {end === undefined && props.onPress ? <Icon name="chevron-right" color="muted" /> : end}
+        </>
+    );
+    return props.onPress ? (
+        <Tap {...props} className={layout}>
+            {content}
+        </Tap>
+    ) : (
+        <View testID={props.testID} className={layout}>
+            {content}
+        </View>
+    );
+}
+
+interface SwitchRowProps extends Omit<RowProps, 'value' | 'end' | 'onPress'> {
+    value: boolean;
+    onChange: (value: boolean) => unknown;
+}
+
+/** The whole row is the switch. */
+export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactNode {
+    const track = value ? 'items-end border-ink bg-ink' : 'items-start border-outline bg-raised';
+    return (
+        <Row
+            {...props}
+            role="switch"
+            aria-checked={value}
+            onPress={() => onChange(!value)}
+            end={
+                <View className={classes('h-7 w-12 justify-center rounded-full border px-[3px]', track)}>
+                    <View className={classes('h-5 w-5 rounded-full', value ? 'bg-page' : 'bg-outline')} />
+                </View>
+            }
+        />
+    );
+}
