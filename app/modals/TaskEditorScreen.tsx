@@ -1,0 +1,67 @@
+import { taskTable } from '@entities/task/task';
+import { deleteTask, saveTask } from '@features/edit-task/saveTask';
+import { draftOf, problemsIn } from '@features/edit-task/taskDraft';
+import { TaskForm } from '@features/edit-task/TaskForm';
+import { useAction } from '@shared/lib/feedback/useAction';
+import type { ScreenProps } from '@shared/lib/navigation';
+import { useRow } from '@shared/lib/storage/hooks';
+import { useLeaveGuard } from '@shared/lib/useLeaveGuard';
+import { Button, IconButton } from '@shared/ui/Button';
+import { Screen } from '@shared/ui/Screen';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactNode {
+    const { t } = useTranslation();
+    const { taskId, roomId } = route.params ?? {};
+    const task = useRow(taskTable, taskId);
+    const [initial] = useState(() => draftOf(task, roomId));
+    const [draft, setDraft] = useState(initial);
+    const [triedToSave, setTriedToSave] = useState(false);
+    const leave = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initial));
+    const problems = problemsIn(draft);
+    // Save can still be tapped while the editor slides away.
+    const saved = useRef(false);
+
+    const save = useAction(async () => {
+        if (saved.current) return;
+        setTriedToSave(true);
+        // The keyboard could be hiding the message.
+        if (problems.minutes ?? problems.repeat) return Keyboard.dismiss();
+        if (problems.title) return;
+        await saveTask(draft, taskId);
+        saved.current = true;
+        leave();
+    });
+    const remove = useAction(async (id: string) => {
+        await deleteTask(id);
+        saved.current = true;
+        leave();
+    });
+
+    return (
+        <Screen
+            variant="editor"
+            title={t(taskId ? 'task.editTitle' : 'task.newTitle')}
+            action={
+                task && (
+                    <IconButton
+                        icon="trash-2"
+                        label={t('task.delete')}
+                        testID="task-delete"
+                        onPress={() => remove(task.id)}
+                    />
+                )
+            }
+            footer={<Button size="lg" label={t('common.save')} testID="task-save" onPress={save} />}
+        >
+            <TaskForm
+                draft={draft}
+                problems={triedToSave ? problems : {}}
+                onChange={change => setDraft(before => ({ ...before, ...change }))}
+                onSubmit={save}
+            />
+        </Screen>
+    );
+}

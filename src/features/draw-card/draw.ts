@@ -1,0 +1,91 @@
+import type { Task } from '@entities/task/task';
+import { hashText } from '@shared/lib/random';
+import { daysBetween, type Day } from '@shared/lib/time/day';
+import { deckOf, type Deck } from './deck';
+import { NOTHING_DRAWN, type DrawState } from './drawState';
+
+export const QUICK_MINUTES = 5;
+const RECENT_KEPT = 3;
+const DAYS_AWAY = 3;
+// How far down the deck a task from another room may jump the queue.
+const ROOM_LOOKAHEAD = 8;
+
+function show(state: DrawState, id: string): DrawState {
+    const mark = hashText(id);
+    return {
+        ...state,
+        currentId: id,
+        recent: [id, ...state.recent.filter(other => other !== id)].slice(0, RECENT_KEPT),
+        seen: state.seen.includes(mark) ? state.seen : [...state.seen, mark],
+    };
+}
+
+function firstFew(cards: readonly Task[], fits: (task: Task) => boolean): Task[] {
+    const few: Task[] = [];
+    for (const task of cards) if (fits(task) && few.push(task) === ROOM_LOOKAHEAD) break;
+    return few;
+}
+
+/** Starts a round for these candidates. What a filter hides keeps its place in the old one. */
+function newRound(state: DrawState, { cards }: Deck): DrawState {
+    const marks = new Set(cards.map(task => hashText(task.id)));
+    return { ...state, round: state.round + 1, seen: state.seen.filter(mark => !marks.has(mark)) };
+}
+
+function drawNext(state: DrawState, tasks: readonly Task[], day: Day): DrawState {
+    const deck = deckOf(tasks, state, day);
+    if (!deck.cards.length) return { ...state, currentId: undefined };
+    const seen = new Set(state.seen);
+    const isNew = (task: Task): boolean => !seen.has(hashText(task.id));
+    if (!deck.cards.some(isNew)) return drawNext(newRound(state, deck), tasks, day);
+
+    const excluded = state.recent.filter(id => deck.byId.has(id)).slice(0, deck.cards.length - 1);
+    const isAllowed = (task: Task): boolean => !excluded.includes(task.id);
+    const unseen = firstFew(deck.cards, task => isAllowed(task) && isNew(task));
+    const choices = unseen.length ? unseen : firstFew(deck.cards, isAllowed);
+    const [lastId] = state.recent;
+    const lastRoom = (deck.byId.get(lastId) ?? tasks.find(task => task.id === lastId))?.roomId;
+    return show(state, (choices.find(task => !lastRoom || task.roomId !== lastRoom) ?? choices[0]).id);
+}
+
+function startDay(before: DrawState, tasks: readonly Task[], day: Day): DrawState {
+    const state = { ...NOTHING_DRAWN, day, recent: before.recent };
+    if (!before.day || daysBetween(before.day, day) < DAYS_AWAY) return drawNext(state, tasks, day);
+    const { cards } = deckOf(tasks, state, day);
+    const limit = Math.max(QUICK_MINUTES, Math.min(...cards.map(task => task.minutes)));
+    const short = cards.filter(task => task.minutes <= limit);
+    const first = short.find(task => !state.recent.includes(task.id)) ?? short.at(0);
+    return first ? show(state, first.id) : state;
+}
+
+/** The state with a card that may be shown now. The same object when nothing has to change. */
+export function settle(state: DrawState, tasks: readonly Task[], day: Day): DrawState {
+    if (state.day !== day) return startDay(state, tasks, day);
+    const { cards, byId } = deckOf(tasks, state, day);
+    if (state.currentId ? byId.has(state.currentId) : !cards.length) return state;
+    // "One anyway" means one: it ends when its card goes.
+    const next = { ...state, previousId: undefined, passes: 0, anyway: state.anyway && !state.currentId };
+    const { pinnedId } = state;
+    const pinLeads = pinnedId && byId.has(pinnedId) && !state.recent.includes(pinnedId);
+    return pinLeads ? show(next, pinnedId) : drawNext(next, tasks, day);
+}
+
+export function another(state: DrawState, tasks: readonly Task[], day: Day): DrawState {
+    const next = drawNext(state, tasks, day);
+    const previousId = next.currentId === state.currentId ? undefined : state.currentId;
+    return { ...next, previousId, passes: state.passes + 1 };
+}
+
+/** One step back after a hasty tap. */
+export const stepBack = (state: DrawState): DrawState =>
+    state.previousId ? { ...show(state, state.previousId), previousId: undefined } : state;
+
+/** Puts a task on the card as today's one, whatever the filters were. */
+export const pinned = (state: DrawState, taskId: string): DrawState => ({
+    ...show(state, taskId),
+    pinnedId: taskId,
+    previousId: undefined,
+    passes: 0,
+    notToday: state.notToday.filter(id => id !== taskId),
+    ...(state.currentId !== taskId && { maxMinutes: undefined, roomId: undefined }),
+});
