@@ -1,0 +1,71 @@
+import { BREAK_MINUTES, CYCLES, FOCUS_MINUTES } from '@entities/timer/session';
+import type { Timer } from '@entities/timer/timer';
+import { useAction } from '@shared/lib/feedback/useAction';
+import { MINUTE } from '@shared/lib/time/day';
+import { Button } from '@shared/ui/Button';
+import { Row, RowGroup, SwitchRow } from '@shared/ui/Rows';
+import { Screen } from '@shared/ui/Screen';
+import { Stepper } from '@shared/ui/Stepper';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { startManual } from './controls';
+import { Ring } from './Ring';
+
+function StepperRow(props: ComponentProps<typeof Stepper>): ReactNode {
+    return <Row label={props.label} end={<Stepper {...props} />} />;
+}
+
+export function TimerSetup({ last }: { last: Timer['setup'] }): ReactNode {
+    const { t } = useTranslation();
+    const [setup, setSetup] = useState(last);
+    const change = (changes: Partial<Timer['setup']>): void => setSetup({ ...setup, ...changes });
+    const start = useAction(() => startManual(setup));
+    const inMinutes = (minutes: number): string => t('common.minutes', { minutes });
+    const length = setup.focusMinutes * MINUTE;
+
+    return (
+        <Screen
+            variant="tab"
+            title={t('timer.title')}
+            footer={<Button size="lg" icon="play" label={t('timer.start')} testID="timer-start" onPress={start} />}
+        >
+            <Ring remaining={length} length={length} />
+            <RowGroup>
+                <StepperRow
+                    {...FOCUS_MINUTES}
+                    label={t(setup.pomodoro ? 'timer.focus' : 'timer.length')}
+                    testID="timer-minutes"
+                    value={setup.focusMinutes}
+                    format={inMinutes}
+                    onChange={focusMinutes => change({ focusMinutes })}
+                />
+                <SwitchRow
+                    label={t('timer.pomodoro')}
+                    hint={t('timer.pomodoroHint')}
+                    testID="timer-pomodoro"
+                    value={setup.pomodoro}
+                    onChange={pomodoro => change({ pomodoro })}
+                />
+                {setup.pomodoro && (
+                    <StepperRow
+                        {...BREAK_MINUTES}
+                        label={t('timer.break')}
+                        testID="timer-break"
+                        value={setup.breakMinutes}
+                        format={inMinutes}
+                        onChange={breakMinutes => change({ breakMinutes })}
+                    />
+                )}
+                {setup.pomodoro && (
+                    <StepperRow
+                        {...CYCLES}
+                        label={t('timer.cycles')}
+                        testID="timer-cycles"
+                        value={setup.cycles}
+                        onChange={cycles => change({ cycles })}
+                    />
+                )}
+            </RowGroup>
+        </Screen>
+    );
+}

@@ -1,0 +1,68 @@
+import { taskTable } from '@entities/task/task';
+import { elapsedAt, lengthOf, phaseAt, type Session } from '@entities/timer/session';
+import { timerDocument } from '@entities/timer/timer';
+import { useElapsed } from '@entities/timer/useElapsed';
+import { i18n } from '@shared/config/i18n';
+import { attempt } from '@shared/lib/feedback/attempt';
+import { showToast } from '@shared/lib/feedback/toast';
+import { haptics } from '@shared/lib/haptics';
+import { useDocument, useRows } from '@shared/lib/storage/hooks';
+import { moment } from '@shared/lib/time/clock';
+import { SECOND } from '@shared/lib/time/day';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { allowChimeWhenSilenced, playChime } from './chime';
+import { changeSession } from './controls';
+import { DoneDialog } from './DoneDialog';
+import { leaveTask } from './moveOn';
+import { isStillToDo } from './taskSession';
+import { useClockGuard } from './useClockGuard';
+
+/** A boundary that passed longer ago than this was told by its notification. */
+const CHIME_WITHIN = 5 * SECOND;
+
+function useChime(session: Session, elapsed: number): void {
+    const boundary = useRef<number>(undefined);
+    useEffect(() => {
+        const { plan, banked, runningSince } = session;
+        const passed = boundary.current;
+        boundary.current = elapsed < lengthOf(plan) ? phaseAt(plan, elapsed).end : undefined;
+        if (passed === undefined || elapsed < passed || runningSince === undefined) return;
+        if (banked + moment().now - runningSince - passed > CHIME_WITHIN) return;
+        playChime();
+        haptics.success();
+    }, [session, elapsed]);
+}
+
+async function closePlainTimer(): Promise<void> {
+    const closed = await changeSession((session, now) =>
+        !session.task && elapsedAt(session, now) === lengthOf(session.plan) ? undefined : session
+    );
+    if (closed) showToast(i18n.t('timer.alert.over'));
+}
+
+function SessionWatch({ session }: { session: Session }): ReactNode {
+    const elapsed = useElapsed(session);
+    const isOver = elapsed >= lengthOf(session.plan);
+    const taskId = session.task?.id;
+    const tasks = useRows(taskTable);
+    const task = useMemo(() => tasks.find(({ id }) => id === taskId), [tasks, taskId]);
+    const isToDo = isStillToDo(task, session);
+
+    useClockGuard(session.runningSince);
+    useChime(session, elapsed);
+    useEffect(() => {
+        if (taskId && !isToDo) void attempt(() => leaveTask(taskId));
+    }, [taskId, isToDo]);
+    useEffect(() => {
+        if (isOver && !taskId) void attempt(closePlainTimer);
+    }, [isOver, taskId]);
+
+    return isOver && isToDo && <DoneDialog task={task} justStart={session.task?.justStart ?? false} />;
+}
+
+/** Follows the timer whichever screen is open: the chime, and "Done?" at the end. */
+export function TimerWatch(): ReactNode {
+    const { session } = useDocument(timerDocument);
+    useEffect(allowChimeWhenSilenced, []);
+    return session && <SessionWatch session={session} />;
+}
