@@ -1,3 +1,14 @@
+import { MedicationEditorScreen } from '@app/modals/MedicationEditorScreen';
+import { MedicationsScreen } from '@app/modals/MedicationsScreen';
+import { MedsScreen } from '@app/tabs/MedsScreen';
+import { doseLog } from '@entities/dose/dose';
+import { medicationTable } from '@entities/medication/medication';
 import type { Area } from './area';
 
-export const dosesArea: Area = {};
+export const dosesArea: Area = {
+    tabs: { Meds: () => MedsScreen },
+    pages: { Medications: () => MedicationsScreen },
+    modals: { MedicationEditor: () => MedicationEditorScreen },
+    startupTables: [medicationTable],
+    otherTables: () => [doseLog],
+};

@@ -1,0 +1,122 @@
+import { medicationTable } from '@entities/medication/medication';
+import { isSameSchedule, nearestVersion } from '@entities/medication/schedule';
+import { differsInTextOnly } from '@entities/medication/typo';
+import { AppliesField } from '@features/edit-medication/AppliesField';
+import { askToDelete } from '@features/edit-medication/askToDelete';
+import { draftOf, problemsOf, scheduleOf, type Draft } from '@features/edit-medication/draft';
+import { addMedication, updateMedication } from '@features/edit-medication/editMedication';
+import { Plans } from '@features/edit-medication/Plans';
+import { TimesField } from '@features/edit-medication/TimesField';
+import { showToast } from '@shared/lib/feedback/toast';
+import { useAction } from '@shared/lib/feedback/useAction';
+import type { ScreenProps } from '@shared/lib/navigation';
+import { reminders } from '@shared/lib/reminders/reminders';
+import { useRow } from '@shared/lib/storage/hooks';
+import { useToday } from '@shared/lib/time/clock';
+import { useLeaveGuard } from '@shared/lib/useLeaveGuard';
+import { Button, IconButton } from '@shared/ui/Button';
+import { Field, Problem } from '@shared/ui/Field';
+import { GroupHeading, RowGroup, SwitchRow } from '@shared/ui/Rows';
+import { Screen } from '@shared/ui/Screen';
+import { WeekdayPicker } from '@shared/ui/WeekdayPicker';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+export function MedicationEditorScreen({ route }: ScreenProps<'MedicationEditor'>): ReactNode {
+    const { t } = useTranslation();
+    const today = useToday();
+    const medication = useRow(medicationTable, route.params?.medicationId);
+    const [opened] = useState(() => draftOf(medication, today));
+    const [typed, setTyped] = useState(opened);
+    const [triedToSave, setTriedToSave] = useState(false);
+    const leave = useLeaveGuard(JSON.stringify(typed) !== JSON.stringify(opened));
+    const edit = (part: Partial<Draft>): void => setTyped(before => ({ ...before, ...part }));
+
+    const current = medication && nearestVersion(medication, today);
+    const hasStarted = current !== undefined && current.from <= today;
+    const asksWhen = !hasStarted || !isSameSchedule(current, scheduleOf(typed));
+    const mayBeTypo = hasStarted && differsInTextOnly(current, scheduleOf(typed));
+    const isChoiceOffered = asksWhen && (typed.applies !== 'typo' || mayBeTypo);
+    const draft: Draft = isChoiceOffered ? typed : { ...typed, applies: 'now' };
+    const problems = triedToSave ? problemsOf(draft, today, t) : {};
+
+    const save = useAction(async () => {
+        setTriedToSave(true);
+        if (Object.keys(problemsOf(draft, today, t)).length) return showToast(t('meds.editor.incomplete'));
+        await (medication ? updateMedication(medication.id, draft) : addMedication(draft));
+        leave();
+        if (draft.remind) void reminders.requestPermission();
+    });
+    const remove = useAction(async () => {
+        if (medication && (await askToDelete(medication))) leave();
+    });
+
+    return (
+        <Screen
+            variant="editor"
+            title={t(medication ? 'meds.editor.edit' : 'meds.editor.new')}
+            action={
+                medication && (
+                    <IconButton icon="trash-2" label={t('common.delete')} testID="med-delete" onPress={remove} />
+                )
+            }
+            footer={<Button size="lg" label={t('common.save')} testID="med-save" onPress={save} />}
+        >
+            <Field
+                variant="hero"
+                autoFocus={!medication}
+                autoCorrect={false}
+                label={t('meds.editor.name')}
+                placeholder={t('meds.editor.name')}
+                testID="med-name"
+                value={draft.name}
+                error={problems.name}
+                onChangeText={name => edit({ name })}
+            />
+            <Field
+                autoCorrect={false}
+                label={t('meds.editor.dose')}
+                placeholder={t('meds.editor.doseHint')}
+                testID="med-dose"
+                value={draft.doseText}
+                error={problems.doseText}
+                onChangeText={doseText => edit({ doseText })}
+            />
+            <View className="gap-2">
+                <GroupHeading>{t('meds.editor.times')}</GroupHeading>
+                <TimesField slots={draft.slots} onChange={slots => edit({ slots })} />
+                {problems.slots ? <Problem>{problems.slots}</Problem> : null}
+            </View>
+            <View className="gap-2">
+                <GroupHeading>{t('meds.editor.days')}</GroupHeading>
+                <WeekdayPicker
+                    label={t('meds.editor.days')}
+                    value={draft.weekdays}
+                    onChange={weekdays => edit({ weekdays })}
+                />
+                {problems.weekdays ? <Problem>{problems.weekdays}</Problem> : null}
+            </View>
+            {asksWhen && (
+                <AppliesField
+                    draft={draft}
+                    today={today}
+                    hasStarted={hasStarted}
+                    mayBeTypo={mayBeTypo}
+                    error={problems.from}
+                    onChange={edit}
+                />
+            )}
+            <RowGroup>
+                <SwitchRow
+                    icon="bell"
+                    label={t('meds.editor.remind')}
+                    testID="med-remind"
+                    value={draft.remind}
+                    onChange={remind => edit({ remind })}
+                />
+            </RowGroup>
+            {medication && <Plans medication={medication} today={today} />}
+        </Screen>
+    );
+}

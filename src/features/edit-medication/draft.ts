@@ -1,0 +1,63 @@
+import { MAX_SLOTS, MAX_TEXT_LENGTH, type Medication, type Schedule, type Slot } from '@entities/medication/medication';
+import { nearestVersion } from '@entities/medication/schedule';
+import { newId } from '@shared/lib/id';
+import { characterCount, tidyLine } from '@shared/lib/text';
+import type { Day, TimeOfDay } from '@shared/lib/time/day';
+import type { TFunction } from 'i18next';
+
+/** What the editor holds. */
+export interface Draft extends Schedule {
+    name: string;
+    remind: boolean;
+    /** How a changed schedule takes effect. */
+    applies: 'now' | 'later' | 'typo';
+    /** The day for "later". */
+    from: Day;
+}
+
+export type Problems = Partial<Record<'name' | 'doseText' | 'slots' | 'weekdays' | 'from', string>>;
+
+// Short, because it is part of every logged dose's id, and it only has to differ within one medication.
+export const newSlot = (time: TimeOfDay): Slot => ({ id: newId().slice(-8), time });
+
+export function draftOf(medication: Medication | undefined, today: Day): Draft {
+    if (!medication) {
+        const schedule = { doseText: '', slots: [newSlot('08:00')], weekdays: [0, 1, 2, 3, 4, 5, 6] };
+        return { ...schedule, name: '', remind: true, applies: 'now', from: '' };
+    }
+    const { doseText, slots, weekdays, from } = nearestVersion(medication, today);
+    const start = from > today ? ({ applies: 'later', from } as const) : ({ applies: 'now', from: '' } as const);
+    return { name: medication.name, remind: medication.remind, doseText, slots, weekdays, ...start };
+}
+
+/** Tidy, in order, and with each time once. A time that was removed and added again is the same slot as `before`. */
+export function scheduleOf(draft: Schedule, before: readonly Slot[] = []): Schedule {
+    const doseText = tidyLine(draft.doseText);
+    const typed = draft.slots.filter(slot => slot.time);
+    const slots = [...new Set(typed.map(slot => slot.time))].sort().map(time => {
+        const same = typed.filter(slot => slot.time === time);
+        const isFree = (old: Slot): boolean => !typed.some(slot => slot.id === old.id && slot.time !== time);
+        const { id } = before.find(old => old.time === time && isFree(old)) ?? same[0];
+        const own = same.map(slot => tidyLine(slot.doseText ?? '')).find(Boolean);
+        return { id, time, doseText: own === doseText ? undefined : own };
+    });
+    return { doseText, slots, weekdays: [...draft.weekdays].sort() };
+}
+
+export function problemsOf(draft: Draft, today: Day, t: TFunction): Problems {
+    const { doseText, slots, weekdays } = scheduleOf(draft);
+    const name = tidyLine(draft.name);
+    const isLong = (text = ''): boolean => characterCount(text) > MAX_TEXT_LENGTH;
+    const tooLong = t('common.tooLong', { limit: MAX_TEXT_LENGTH });
+    const problems: Problems = {};
+    if (!name) problems.name = t('meds.refused.name');
+    if (isLong(name)) problems.name = tooLong;
+    if (isLong(doseText)) problems.doseText = tooLong;
+    if (slots.some(slot => isLong(slot.doseText))) problems.slots = tooLong;
+    if (draft.slots.some(slot => !slot.time)) problems.slots = t('meds.refused.blankTime');
+    if (!slots.length) problems.slots = t('meds.refused.noTime');
+    if (slots.length > MAX_SLOTS) problems.slots = t('meds.refused.times', { limit: MAX_SLOTS });
+    if (!weekdays.length) problems.weekdays = t('meds.refused.weekdays');
+    if (draft.applies === 'later' && draft.from <= today) problems.from = t('meds.refused.from');
+    return problems;
+}
