@@ -1,0 +1,26 @@
+import { daysBetween, shiftDay, type Day } from '@shared/lib/time/day';
+
+/** Both ends included. */
+export interface Range {
+    first: Day;
+    last: Day;
+}
+
+const LONGEST_DAYS = 3653;
+
+export const lastDays = (count: number, today: Day): Range => ({ first: shiftDay(today, 1 - count), last: today });
+
+/** Starts on the last report's own day, whose later doses that report could not hold. */
+export function sinceReport(madeOn: Day, today: Day): Range {
+    const days = daysBetween(madeOn, today) + 1;
+    return lastDays(Math.min(Math.max(days, 1), LONGEST_DAYS), today);
+}
+
+export const lengthOf = ({ first, last }: Range): number => daysBetween(first, last) + 1;
+
+export function rangeProblem(range: Range): 'incomplete' | 'backwards' | 'tooLong' | undefined {
+    const apart = daysBetween(range.first, range.last);
+    if (Number.isNaN(apart)) return 'incomplete';
+    if (apart < 0) return 'backwards';
+    return apart > LONGEST_DAYS ? 'tooLong' : undefined;
+}

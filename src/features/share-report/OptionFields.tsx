@@ -1,0 +1,84 @@
+import { MAX_NAME_LENGTH, MAX_QUESTIONS_LENGTH, type ReportOptions } from '@entities/report/options';
+import { toggled } from '@shared/lib/list';
+import { IconButton } from '@shared/ui/Button';
+import { Chip, ChipRow } from '@shared/ui/Chip';
+import { Field, FieldLabel } from '@shared/ui/Field';
+import { GroupHeading, RowGroup, SwitchRow } from '@shared/ui/Rows';
+import { WhenField } from '@shared/ui/WhenField';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface Props {
+    options: ReportOptions;
+    medications: readonly { id: string; name: string }[];
+    onChange: (change: Partial<ReportOptions>) => void;
+}
+
+export function OptionFields({ options, medications, onChange }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { leftOut, name, bornOn, questions, appendix } = options;
+    const hasChoice = medications.length > 1 || medications.some(({ id }) => leftOut.includes(id));
+    return (
+        <View className="gap-4">
+            <GroupHeading>{t('report.options.heading')}</GroupHeading>
+            {hasChoice && (
+                <View className="gap-1.5">
+                    <FieldLabel>{t('report.options.medications')}</FieldLabel>
+                    <ChipRow role="group" aria-label={t('report.options.medications')}>
+                        {medications.map(medication => (
+                            <Chip
+                                key={medication.id}
+                                label={medication.name}
+                                testID="report-medication"
+                                selected={!leftOut.includes(medication.id)}
+                                onPress={() => onChange({ leftOut: toggled(leftOut, medication.id) })}
+                            />
+                        ))}
+                    </ChipRow>
+                </View>
+            )}
+            <Field
+                label={t('report.options.name')}
+                autoComplete="name"
+                maxLength={MAX_NAME_LENGTH}
+                value={name}
+                onChangeText={text => onChange({ name: text })}
+            />
+            <View className="gap-1.5">
+                <FieldLabel>{t('report.options.bornOn')}</FieldLabel>
+                <View className="flex-row items-center gap-1">
+                    <WhenField
+                        mode="date"
+                        label={t('report.options.bornOn')}
+                        value={bornOn ?? ''}
+                        onChange={day => onChange({ bornOn: day || undefined })}
+                    />
+                    {bornOn && (
+                        <IconButton
+                            variant="quiet"
+                            icon="x"
+                            label={t('report.options.clearBornOn')}
+                            onPress={() => onChange({ bornOn: undefined })}
+                        />
+                    )}
+                </View>
+            </View>
+            <Field
+                label={t('report.options.questions')}
+                multiline
+                maxLength={MAX_QUESTIONS_LENGTH}
+                value={questions}
+                onChangeText={text => onChange({ questions: text })}
+            />
+            <RowGroup>
+                <SwitchRow
+                    label={t('report.options.appendix')}
+                    hint={t('report.options.appendixHint')}
+                    value={appendix}
+                    onChange={value => onChange({ appendix: value })}
+                />
+            </RowGroup>
+        </View>
+    );
+}
