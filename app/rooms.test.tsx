@@ -1,0 +1,45 @@
+import { rootNavigation } from '@shared/lib/navigation';
+import { openApp, tap, type, wait } from '@test/support/app';
+import { act, screen } from '@testing-library/react-native';
+
+async function open(route) {
+    await act(async () => rootNavigation.navigate(route));
+    await wait(50);
+}
+
+test('picked rooms give a card; a chore freshens its room and shows in its history', async () => {
+    await openApp();
+    await open('PickRooms');
+    await tap('pick-rooms-save');
+    expect(screen.getByTestId('card-title')).toBeTruthy();
+    await open('Rooms');
+    await tap('room-card');
+    await tap('chore-tick');
+    expect(screen.getByText('Fresh')).toBeTruthy();
+    await tap('Resting');
+    await tap('Wash a few dishes');
+    await tap('History');
+    await tap('I did it yesterday');
+    expect(screen.getAllByTestId('chore-done-day')).toHaveLength(2);
+}, 60_000);
+
+test('a room is added, filled from a pasted list, deleted, and its chores are still found', async () => {
+    await openApp();
+    await open('Rooms');
+    await tap('room-add');
+    await tap('room-save');
+    expect(screen.getByText('Give the room a name.')).toBeTruthy();
+    await type('room-name', 'Attic');
+    await tap('room-save');
+    await tap('room-card');
+    await tap('Paste a list');
+    await type('paste-text', '- Dust the décor\n\n2. Sweep');
+    await tap('paste-save');
+    expect(screen.getAllByTestId('chore-row')).toHaveLength(2);
+    await tap('room-edit');
+    await tap('room-delete');
+    expect(screen.getByText('No room')).toBeTruthy();
+    await tap('Search all tasks');
+    await type('task-search', 'DECOR');
+    expect(screen.getByText('Dust the décor')).toBeTruthy();
+}, 60_000);

@@ -1,0 +1,42 @@
+import { addRoom, nameProblem } from '@entities/room/addRoom';
+import { inOrder, roomTable, type Room } from '@entities/room/room';
+import { taskTable } from '@entities/task/task';
+import { i18n } from '@shared/config/i18n';
+import { Refusal } from '@shared/lib/feedback/refusal';
+import { showToast } from '@shared/lib/feedback/toast';
+import { moved } from '@shared/lib/list';
+import { store } from '@shared/lib/storage/instance';
+import { tidyLine } from '@shared/lib/text';
+
+/** Adds the room or changes it. `place` counts from 0. */
+export const saveRoom = ({ id, name, icon }: Pick<Room, 'id' | 'name' | 'icon'>, place?: number): Promise<void> =>
+    store.transact(async tx => {
+        const rooms = inOrder(await tx.rows(roomTable));
+        const from = rooms.findIndex(room => room.id === id);
+        if (from < 0) return addRoom(tx, { id, name, icon });
+        const problem = nameProblem(name, rooms, id);
+        if (problem) throw new Refusal(problem);
+        moved(rooms, from, place ?? from).forEach((room, order) =>
+            tx.put(roomTable, { ...room, ...(room.id === id && { name: tidyLine(name), icon }), order })
+        );
+    });
+
+const restoreRoom = (room: Room, taskIds: readonly string[]): Promise<void> =>
+    store.transact(async tx => {
+        await addRoom(tx, room);
+        for (const id of taskIds) {
+            const task = await tx.get(taskTable, id);
+            if (task && !task.roomId) tx.put(taskTable, { ...task, roomId: room.id });
+        }
+    });
+
+/** Its tasks stay, with no room. */
+export async function deleteRoom(room: Room): Promise<void> {
+    const taskIds = await store.transact(async tx => {
+        const tasks = (await tx.rows(taskTable)).filter(task => task.roomId === room.id);
+        tasks.forEach(task => tx.put(taskTable, { ...task, roomId: undefined }));
+        tx.remove(roomTable, room.id);
+        return tasks.map(task => task.id);
+    });
+    showToast(i18n.t('rooms.deleted', { name: room.name }), () => restoreRoom(room, taskIds));
+}
