@@ -1,0 +1,54 @@
+import { doseLog } from '@entities/dose/dose';
+import type { Medication } from '@entities/medication/medication';
+import { attempt } from '@shared/lib/feedback/attempt';
+import { useMonths } from '@shared/lib/storage/hooks';
+import { store } from '@shared/lib/storage/instance';
+import { useMoment } from '@shared/lib/time/clock';
+import { lastDayOf, monthOf, monthsFrom, shiftMonth, type Day, type Month } from '@shared/lib/time/day';
+import { todayAt } from '@shared/lib/time/zone';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { firstMonthOf, historyDays, type HistoryDay } from './timeline';
+
+interface History {
+    /** Undefined until the first month has been read. */
+    days: HistoryDay[] | undefined;
+    /** The calendar's month, where the list starts. */
+    month: Month;
+    firstMonth: Month;
+    showMonth: (month: Month) => void;
+    /** Adds a month to the end of the list. Missing when there is none. */
+    showEarlier?: () => void;
+}
+
+const isUnreadable = (day: Day): boolean => store.isUnreadable(doseLog, day);
+
+/** Reads one month, and earlier ones only when asked, so opening costs the same however much is stored. */
+export function useHistory(medications: readonly Medication[], startDay?: Day): History {
+    const { t } = useTranslation();
+    const at = useMoment();
+    const today = todayAt(at);
+    const startMonth = monthOf(startDay && startDay < today ? startDay : today);
+    const [{ month, oldest }, setRange] = useState({ month: startMonth, oldest: startMonth });
+    const records = useMonths(doseLog, monthsFrom(oldest, month));
+
+    const days = useMemo(() => {
+        const last = month < monthOf(today) ? lastDayOf(month) : today;
+        return records && historyDays({ medications, records, isUnreadable }, `${oldest}-01`, last, at, t);
+    }, [medications, records, month, oldest, today, at, t]);
+
+    // A month is shown only once it has been read: without its answers, every dose would look missed.
+    const afterReading = (needed: Month, show: () => void): void =>
+        void attempt(() => store.rows(doseLog, needed).then(show));
+    const earlier = shiftMonth(oldest, -1);
+    const extend = (): void => setRange(range => (range.oldest === oldest ? { ...range, oldest: earlier } : range));
+    const firstMonth = firstMonthOf(medications, today);
+
+    return {
+        days,
+        month,
+        firstMonth,
+        showMonth: next => afterReading(next, () => setRange({ month: next, oldest: next })),
+        showEarlier: days && oldest > firstMonth ? () => afterReading(earlier, extend) : undefined,
+    };
+}
