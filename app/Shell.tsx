@@ -1,9 +1,12 @@
 import { languageOf, settingsDocument } from '@entities/settings/settings';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { switchLanguage } from '@shared/config/i18n';
+import { i18n, switchLanguage } from '@shared/config/i18n';
 import { attempt } from '@shared/lib/feedback/attempt';
+import { showToast } from '@shared/lib/feedback/toast';
 import { rootNavigation } from '@shared/lib/navigation';
+import { useSignal } from '@shared/lib/signal';
 import { useDocument } from '@shared/lib/storage/hooks';
+import { store } from '@shared/lib/storage/instance';
 import { QuestionHost } from '@shared/ui/Dialog';
 import { OverlayHost } from '@shared/ui/Overlay';
 import { Themed, usePalette, useScheme } from '@shared/ui/Themed';
@@ -11,6 +14,7 @@ import { ToastHost } from '@shared/ui/ToastHost';
 import { Tour } from '@widgets/tour/Tour';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { areas } from './areas';
+import { AreasContext } from './eraseEverything';
 import { Navigator } from './navigation/Navigator';
 
 const KEEP_PAGE_TITLE = { enabled: false };
@@ -38,7 +42,9 @@ function Screens({ welcomed, onboarded }: { welcomed: boolean; onboarded: boolea
             onReady={() => setReady(true)}
         >
             <OverlayHost>
-                <Navigator welcomed={welcomed} />
+                <AreasContext value={areas}>
+                    <Navigator welcomed={welcomed} />
+                </AreasContext>
             </OverlayHost>
             {ready && welcomed && <Backgrounds />}
             {ready && welcomed && !onboarded && <Tour />}
@@ -53,6 +59,8 @@ export function Shell(): ReactNode {
     const settings = useDocument(settingsDocument);
     const language = languageOf(settings);
     useEffect(() => void attempt(() => switchLanguage(language)), [language]);
+    const damage = useSignal(store.damageFound);
+    useEffect(() => damage && showToast(i18n.t('settings.unreadable')), [damage]);
     return (
         <Themed theme={settings.theme}>
             <Screens welcomed={settings.welcomed} onboarded={settings.onboarded} />

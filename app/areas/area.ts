@@ -14,7 +14,7 @@ export interface Area {
     modals?: Screens;
     /** Read before Home is shown. */
     startupTables?: Table[];
-    /** Every other table, so that a backup holds it. */
+    /** Read when first shown. */
     otherTables?: () => Table[];
     /** Mounted beside the screens for as long as the app runs. */
     background?: () => ComponentType;

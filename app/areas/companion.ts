@@ -1,3 +1,4 @@
+import { companionDocument } from '@entities/companion/companion';
 import type { Area } from './area';
 
-export const companionArea: Area = {};
+export const companionArea: Area = { startupTables: [companionDocument] };

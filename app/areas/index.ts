@@ -1,10 +1,8 @@
 import type { Area } from './area';
-import { calmArea } from './calm';
 import { companionArea } from './companion';
 import { coreArea } from './core';
 import { dosesArea } from './doses';
 import { journalArea } from './journal';
-import { proArea } from './pro';
 import { remindersArea } from './reminders';
 import { reportArea } from './report';
 import { roomsArea } from './rooms';
@@ -21,6 +19,4 @@ export const areas: Area[] = [
     remindersArea,
     reportArea,
     journalArea,
-    calmArea,
-    proArea,
 ];

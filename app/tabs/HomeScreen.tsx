@@ -3,13 +3,10 @@ import { useFromMoment } from '@shared/lib/time/clock';
 import { wallClock, type Moment } from '@shared/lib/time/zone';
 import { Appear } from '@shared/ui/Appear';
 import { Tile } from '@shared/ui/Card';
-import { Row, RowGroup } from '@shared/ui/Rows';
 import { Screen } from '@shared/ui/Screen';
-import { AdSlot } from '@widgets/ad-slot/AdSlot';
 import { Meadow } from '@widgets/meadow/Meadow';
 import { NextDose } from '@widgets/next-dose/NextDose';
 import { TaskCard } from '@widgets/task-card/TaskCard';
-import { TodaysRoutines } from '@widgets/todays-routines/TodaysRoutines';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,36 +28,16 @@ export function HomeScreen(): ReactNode {
                 <TaskCard />
                 <NextDose />
                 <Appear order={1}>
-                    <RowGroup>
-                        <Row
+                    <View className="flex-row">
+                        <Tile
                             icon="grid"
-                            label={t('home.rooms')}
+                            title={t('home.rooms')}
                             hint={t('home.roomsHint')}
                             testID="home-rooms"
                             onPress={() => navigation.navigate('Rooms')}
                         />
-                    </RowGroup>
-                </Appear>
-                <Appear order={2}>
-                    <View className="flex-row gap-3">
-                        <Tile
-                            icon="headphones"
-                            title={t('home.sounds')}
-                            hint={t('home.soundsHint')}
-                            testID="home-sounds"
-                            onPress={() => navigation.navigate('Sounds')}
-                        />
-                        <Tile
-                            icon="wind"
-                            title={t('home.meditation')}
-                            hint={t('home.meditationHint')}
-                            testID="home-meditation"
-                            onPress={() => navigation.navigate('Meditation')}
-                        />
                     </View>
                 </Appear>
-                <TodaysRoutines />
-                <AdSlot />
             </View>
         </Screen>
     );

@@ -70,5 +70,3 @@ export class FakeDisk {
 }
 
 export const disk = new FakeDisk();
-
-export default disk;

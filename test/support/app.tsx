@@ -10,9 +10,12 @@ import { at } from './moments';
 
 /** Lets time pass with the app open. Every timer and animation frame runs, so keep it to seconds. */
 export async function wait(ms = 0) {
-    await act(() => jest.advanceTimersByTimeAsync(ms));
+    // Not the async way: Reanimated's frames are zero-length timeouts in Jest, and it would never get past them.
+    const advance = by => act(async () => void jest.advanceTimersByTime(by));
+    for (let round = 0; round < 3; round++) await advance(0);
+    await advance(ms);
     // Effects start reads, whose results start more effects.
-    for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(0));
+    for (let round = 0; round < 3; round++) await advance(0);
 }
 
 /** Sets the clock: to "2027-05-04 09:00", or on by so many milliseconds. */

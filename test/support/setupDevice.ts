@@ -2,7 +2,7 @@ import { disk } from '@test/fakes/disk';
 import { resetPhone } from '@test/fakes/localization';
 import fc from 'fast-check';
 
-jest.mock('@react-native-async-storage/async-storage', () => require('@test/fakes/disk'));
+jest.mock('@react-native-async-storage/async-storage', () => require('@test/fakes/asyncStorage'));
 jest.mock('expo-localization', () => require('@test/fakes/localization'));
 jest.mock('expo-crypto', () => require('@test/fakes/crypto'));
 

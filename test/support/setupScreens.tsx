@@ -17,7 +17,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 const devices = join(__dirname, '../devices');
 for (const file of readdirSync(devices)) require(join(devices, file));
 
-afterEach(() => {
+// The app has to be unmounted before its queries and the fake clock go.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+afterEach(async () => {
+    await require('@testing-library/react-native').cleanupAsync();
     require('@shared/config/queries').queryClient.clear();
     jest.useRealTimers();
 });

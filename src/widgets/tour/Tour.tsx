@@ -1,7 +1,8 @@
+import { Bunny } from '@entities/companion/Bunny';
 import { changeSettings } from '@entities/settings/settings';
 import { attempt } from '@shared/lib/feedback/attempt';
 import { announce } from '@shared/lib/announce';
-import { openTab, rootNavigation } from '@shared/lib/navigation';
+import { openTab } from '@shared/lib/navigation';
 import { useBackButton } from '@shared/lib/useBackButton';
 import { Button } from '@shared/ui/Button';
 import { Overlay } from '@shared/ui/Overlay';
@@ -12,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const STOPS = ['Home', 'Timer', 'Meds', 'Sounds'] as const;
+const STOPS = ['Home', 'Timer', 'Meds'] as const;
 
 /** The bunny's speech bubbles, over the real screens. */
 export function Tour(): ReactNode {
@@ -28,8 +29,7 @@ export function Tour(): ReactNode {
     };
     const goOn = (): void => {
         if (!next) return finish();
-        if (next === 'Sounds') rootNavigation.navigate(next);
-        else openTab(next);
+        openTab(next);
         setPlace(place + 1);
     };
     useBackButton(finish);
@@ -44,7 +44,10 @@ export function Tour(): ReactNode {
                     aria-label={words}
                     className="gap-4 rounded-3xl border-[1.5px] border-ink bg-page p-5"
                 >
-                    <Text>{words}</Text>
+                    <View className="flex-row items-center gap-3">
+                        <Bunny size={72} />
+                        <Text className="flex-1">{words}</Text>
+                    </View>
                     <Dots current={place} total={STOPS.length} />
                     <View className="flex-row gap-2">
                         <Button
