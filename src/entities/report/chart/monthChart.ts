@@ -24,7 +24,7 @@ export function monthChart({ doses }: MedicationReport, range: Range, canvas: Ca
     const y = (percent: number): number => floor - (percent / 100) * (floor - TOP);
 
     const parts = [0, 50, 100].flatMap(percent => [
-        stroke(`M${LEFT} ${y(percent)}H${width}`, colors.line),
+        stroke(`M${LEFT} ${y(percent)}H${percent ? LEFT + 4 : width}`, colors.line),
         label(t('report.percent', { percent }), LEFT - 4, y(percent) + 3, colors.muted, 'end'),
     ]);
     months.forEach((month, index) => {

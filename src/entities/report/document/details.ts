@@ -5,8 +5,8 @@ import { wallClock } from '@shared/lib/time/zone';
 import type { TFunction } from 'i18next';
 import type { MedicationReport, Report } from '../report';
 import { describeAdherence, describeEntry, describeRange, describeReason, describeStatus } from '../wording';
-import type { Section } from './pages';
-import { heading, paragraph, row, table } from './parts';
+import { PAGE_WIDTH, type Section } from './pages';
+import { heading, paragraph, row, table, underLead } from './parts';
 
 export function timingSection({ medications }: Report, t: TFunction): Section {
     const columns = [
@@ -47,16 +47,12 @@ function factsAbout({ doses, extras, breaks, days, tally }: MedicationReport, t:
 }
 
 export function factsSection({ medications }: Report, t: TFunction): Section {
-    const columns = [
-        { title: t('report.column.medication'), width: 190 },
-        { title: '', width: 470 },
-    ];
-    const rows = medications.flatMap(medication =>
-        factsAbout(medication, t).map((fact, index) =>
-            row(columns, [index ? '' : medication.name, fact], index ? 'part' : 'plain')
-        )
-    );
-    return table(t('report.document.details'), columns, rows);
+    const columns = [{ title: '', width: PAGE_WIDTH }];
+    const blocks = medications.flatMap(medication => {
+        const rows = factsAbout(medication, t).map(fact => row(columns, [fact], 'part'));
+        return rows.length ? underLead(row(columns, [medication.name], 'total'), rows) : [];
+    });
+    return table(t('report.document.details'), columns, blocks);
 }
 
 function describeTaken({ takenAt, zone, day }: Dose): string {

@@ -10,10 +10,9 @@ import type { ReportOptions } from '../options';
 import type { MedicationReport, Report } from '../report';
 import { DASH, describeAdherence, describeRange } from '../wording';
 import { LINE, PAGE_WIDTH, textHeight, textWidth, type Block, type Section } from './pages';
-import { heading, joined, paragraph, row, table, type Column } from './parts';
+import { heading, joined, paragraph, row, table, underLead, type Column } from './parts';
 
 const FIGURE_WIDTH = 60;
-const ROWS_KEPT_TOGETHER = 10;
 const KEY_ENTRY_WIDTH = 29;
 
 export function titleSection(report: Report, { name, bornOn }: ReportOptions, t: TFunction): Section {
@@ -55,12 +54,8 @@ export function figuresSection({ medications, range }: Report, t: TFunction): Se
     const dateStyle = range.first.slice(0, 4) === range.last.slice(0, 4) ? 'short' : 'medium';
 
     const blocksOf = ({ name, periods, times, tally: total }: MedicationReport): Block[] => {
+        const title = periods.length === 1 ? doseTitle({ name, doseText: periods[0]?.doseText ?? '' }) : name;
         const rows = [
-            line(
-                periods.length === 1 ? doseTitle({ name, doseText: periods[0]?.doseText ?? '' }) : name,
-                total,
-                'total'
-            ),
             ...(periods.length > 1 ? periods : []).map(period =>
                 line(`${period.doseText || DASH} · ${describeRange(period, dateStyle, t)}`, period.tally, 'part')
             ),
@@ -68,7 +63,7 @@ export function figuresSection({ medications, range }: Report, t: TFunction): Se
                 line(t('report.document.atTime', { time: formatTime(slot.time) }), slot.tally, 'part')
             ),
         ];
-        return [joined(rows.slice(0, ROWS_KEPT_TOGETHER)), ...rows.slice(ROWS_KEPT_TOGETHER)];
+        return underLead(line(title, total, 'total'), rows);
     };
     const blocks = medications.length
         ? medications.flatMap(blocksOf)

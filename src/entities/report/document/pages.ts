@@ -19,6 +19,8 @@ export interface Section {
 export const PAGE_WIDTH = 660;
 export const LINE = 15;
 const FONT_SIZE = 11;
+/** A section no taller than this moves to the next page whole. */
+const SHORT_SECTION = 160;
 
 function widthInEms(character: string): number {
     if (character >= '\u1100') return 1.1;
@@ -39,8 +41,10 @@ export function paginate(sections: readonly Section[], room: number): string[] {
     let used = 0;
     for (const { head, tail = '', blocks } of sections) {
         let isOpen = false;
+        const whole = sum(blocks.map(block => block.height));
         for (const block of blocks) {
-            if (used && used + block.height + (isOpen ? 0 : head.height) > room) {
+            const needed = isOpen ? block.height : head.height + (whole <= SHORT_SECTION ? whole : block.height);
+            if (used && used + needed > room) {
                 pages.push(page.join('') + (isOpen ? tail : ''));
                 [page, used, isOpen] = [[], 0, false];
             }

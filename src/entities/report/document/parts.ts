@@ -8,6 +8,7 @@ export interface Column {
 }
 
 const HEADING_HEIGHT = 34;
+const ROWS_KEPT_TOGETHER = 24;
 const CELL_GAP = 10;
 const ROW_PADDING = { total: 8, part: 1, plain: 5 };
 
@@ -31,12 +32,21 @@ export function row(columns: readonly Column[], cells: readonly string[], kind: 
     return { html: `<tr class="${kind}">${html.join('')}</tr>`, height: Math.max(...heights) + ROW_PADDING[kind] };
 }
 
+/** Rows in runs that stay on one page, each under `lead`, so that no row is parted from its medication's name. */
+export const underLead = (lead: Block, rows: readonly Block[]): Block[] =>
+    Array.from({ length: Math.max(1, Math.ceil(rows.length / ROWS_KEPT_TOGETHER)) }, (_, index) =>
+        joined([lead, ...rows.slice(index * ROWS_KEPT_TOGETHER, (index + 1) * ROWS_KEPT_TOGETHER)])
+    );
+
 export function table(title: string, columns: readonly Column[], blocks: Block[]): Section {
+    const tail = '</tbody></table>';
     const cells = columns.map(
         ({ title, width, isNumber }) =>
             `<th style="width:${width}px"${isNumber ? ' class="n"' : ''}>${escape(title)}</th>`
     );
+    if (columns.every(column => !column.title))
+        return { head: joined([heading(title), { html: '<table><tbody>', height: 0 }]), tail, blocks };
     const height = Math.max(...columns.map(column => textHeight(column.title, column.width + 8))) + 3;
     const html = `<table><thead><tr>${cells.join('')}</tr></thead><tbody>`;
-    return { head: joined([heading(title), { html, height }]), tail: '</tbody></table>', blocks };
+    return { head: joined([heading(title), { html, height }]), tail, blocks };
 }

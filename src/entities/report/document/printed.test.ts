@@ -45,6 +45,15 @@ function answer(index: number) {
 }
 
 (canPrint ? describe : describe.skip).each(['GB', 'US'])('printed with Chromium and poppler, in %s', country => {
+    test('one medication with 3 taken and 1 skipped shows 75%, and can list every dose', async () => {
+        const oneSkipped = index => (index === 1 ? { state: 'skipped' as const } : { late: index * 12 });
+        await storeHistory({ doses: { '2027-06-27': '10 mg' }, until: '2027-06-30', answer: oneSkipped });
+        const pages = await print('one', country, 30, { appendix: true });
+        expect(pages).toHaveLength(1);
+        expect(pages[0]).toContain('Sample med 10 mg 4 3 1 0 75%');
+        expect(pages[0]).toContain('08:00 Sample med 10 mg Taken 08:36');
+    });
+
     test('R5: three medications share page one, and names are printed exactly', async () => {
         const names = ['Methylphenidate', 'Guanfacine', 'Атомоксетин <b>10 mg</b> & 朝'];
         const doses = { '2027-05-01': '18 mg', '2027-06-09': '27 mg', '2027-06-22': '36 mg' };
