@@ -45,7 +45,7 @@ function noticeOf({ round, fireAt, doses }: Ring, records: readonly DoseRecord[]
         const last = lastTaken(records, dose.medicationId);
         return doseTitle(dose) + (last ? ` · ${describeLastTaken(last, wallClock(fireAt, zone).day, t)}` : '');
     });
-    const time = formatTime(wallClock(doses[0].scheduledAt, zone).time);
+    const time = formatTime(wallClock(Math.min(...doses.map(dose => dose.scheduledAt)), zone).time);
     return {
         id: `${round}/${fireAt}`,
         kind: 'dose',

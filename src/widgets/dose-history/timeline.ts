@@ -4,7 +4,7 @@ import { describeSchedule } from '@entities/medication/describeSchedule';
 import type { Medication } from '@entities/medication/medication';
 import { isOnBreak, periodsOf } from '@entities/medication/schedule';
 import { groupBy } from '@shared/lib/list';
-import { daysFrom, monthOf, type Day } from '@shared/lib/time/day';
+import { daysFrom, monthOf, type Day, type Month } from '@shared/lib/time/day';
 import { formatDay } from '@shared/lib/time/format';
 import type { Moment } from '@shared/lib/time/zone';
 import type { TFunction } from 'i18next';
@@ -106,5 +106,9 @@ export const entriesOf = (days: readonly HistoryDay[], state: StateFilter): Entr
         return rows.length ? [{ type: 'day', key: day, day }, ...rows] : [];
     });
 
-export const firstMonthOf = (medications: readonly Medication[], today: Day): string =>
-    monthOf(medications.reduce((first, { versions }) => (versions[0].from < first ? versions[0].from : first), today));
+export const firstMonthOf = (medications: readonly Medication[], today: Day): Month =>
+    monthOf(
+        medications
+            .flatMap(({ versions }) => versions)
+            .reduce((first, { from }) => (from < first ? from : first), today)
+    );
