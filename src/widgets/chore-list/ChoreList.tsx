@@ -13,6 +13,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoreRow } from './ChoreRow';
 import { ChoreSheet } from './ChoreSheet';
+import { ChoreSwipe } from './ChoreSwipe';
 import { RoomSummary } from './RoomSummary';
 
 const READY_SHOWN = 3;
@@ -57,7 +58,10 @@ export function ChoreList({ room, tasks }: { room?: Room; tasks: readonly Task[]
                             onPress={() => setUnfolded(toggled(unfolded, item))}
                         />
                     ) : (
-                        <ChoreRow task={item} day={day} onOpen={setOpenId} />
+                        // The key keeps a recycled row from showing up swiped open.
+                        <ChoreSwipe key={item.id} task={item} day={day}>
+                            <ChoreRow task={item} day={day} onOpen={setOpenId} />
+                        </ChoreSwipe>
                     )
                 }
             />

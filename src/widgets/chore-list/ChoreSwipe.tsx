@@ -1,0 +1,53 @@
+import { isReady } from '@entities/task/rhythm';
+import type { Task } from '@entities/task/task';
+import { startTask } from '@features/run-timer/startTask';
+import { restChore } from '@features/tend-chore/choreActions';
+import { attempt } from '@shared/lib/feedback/attempt';
+import type { Day } from '@shared/lib/time/day';
+import { IconButton } from '@shared/ui/Button';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+/** Shortcuts behind a row. The chore's sheet has them too, so they exist only during a swipe. */
+export function ChoreSwipe({ task, day, children }: { task: Task; day: Day; children: ReactNode }): ReactNode {
+    const { t } = useTranslation();
+    const [swiped, setSwiped] = useState(false);
+    const actions = (_progress: unknown, _offset: unknown, row: SwipeableMethods): ReactNode => {
+        const closing = (action: (task: Task) => unknown) => (): void => {
+            row.close();
+            void attempt(() => action(task));
+        };
+        return (
+            <View className="w-28 flex-row items-center justify-center gap-2 pb-2">
+                {swiped && task.repeat && isReady(task, day) && (
+                    <IconButton
+                        variant="outlined"
+                        icon="moon"
+                        label={t('rooms.chore.rest')}
+                        onPress={closing(restChore)}
+                    />
+                )}
+                {swiped && (
+                    <IconButton
+                        variant="filled"
+                        icon="play"
+                        label={t('rooms.chore.time')}
+                        onPress={closing(startTask)}
+                    />
+                )}
+            </View>
+        );
+    };
+    return (
+        <Swipeable
+            overshootRight={false}
+            renderRightActions={actions}
+            onSwipeableOpenStartDrag={() => setSwiped(true)}
+            onSwipeableClose={() => setSwiped(false)}
+        >
+            {children}
+        </Swipeable>
+    );
+}
