@@ -11,8 +11,6 @@ const completionSchema = v.object({
     minutes: v.pipe(v.number(), v.integer(), v.minValue(0)),
 });
 
-export type Completion = v.InferOutput<typeof completionSchema>;
-
 export const completionLog = defineLog('completions', completionSchema);
 
 /** A task is logged at most once a day. */

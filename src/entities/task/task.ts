@@ -35,7 +35,6 @@ const taskSchema = v.object({
     createdAt: instantSchema,
 });
 
-export type { Repeat };
 export type Task = v.InferOutput<typeof taskSchema>;
 
 export const taskTable = defineCollection('tasks', taskSchema, 128);

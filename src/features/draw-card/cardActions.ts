@@ -4,9 +4,10 @@ import { taskTable, type Task } from '@entities/task/task';
 import { i18n } from '@shared/config/i18n';
 import { showToast } from '@shared/lib/feedback/toast';
 import { store } from '@shared/lib/storage/instance';
+import type { Transaction } from '@shared/lib/storage/transaction';
 import { moment } from '@shared/lib/time/clock';
 import type { Day } from '@shared/lib/time/day';
-import { another, pinned, settle, stepBack } from './draw';
+import { another, pinned, settle, show, stepBack } from './draw';
 import { drawDocument, type DrawState, type Filters } from './drawState';
 
 export const NO_FILTERS: Filters = { maxMinutes: undefined, roomId: undefined };
@@ -36,8 +37,13 @@ export const unpinTask = (): Promise<void> => changeDraw(state => ({ ...state, p
 export async function setAsideForToday(taskId: string): Promise<void> {
     await changeDraw(state => ({ ...state, anyway: false, notToday: [...state.notToday, taskId] }));
     showToast(i18n.t('card.sheet.notTodayDone'), () =>
-        changeDraw(state => ({ ...state, currentId: taskId, notToday: state.notToday.filter(id => id !== taskId) }))
+        changeDraw(state => ({ ...show(state, taskId), notToday: state.notToday.filter(id => id !== taskId) }))
     );
+}
+
+/** For an Undo: the task returns to the card, not only to the deck. */
+export async function putBackOnCard(tx: Transaction, taskId: string): Promise<void> {
+    tx.set(drawDocument, show(await tx.value(drawDocument), taskId));
 }
 
 const changeTask = (taskId: string, change: (task: Task) => Task): Promise<void> =>

@@ -10,7 +10,7 @@ const DAYS_AWAY = 3;
 // How far down the deck a task from another room may jump the queue.
 const ROOM_LOOKAHEAD = 8;
 
-function show(state: DrawState, id: string): DrawState {
+export function show(state: DrawState, id: string): DrawState {
     const mark = hashText(id);
     return {
         ...state,
@@ -43,9 +43,10 @@ function drawNext(state: DrawState, tasks: readonly Task[], day: Day): DrawState
     const isAllowed = (task: Task): boolean => !excluded.includes(task.id);
     const unseen = firstFew(deck.cards, task => isAllowed(task) && isNew(task));
     const choices = unseen.length ? unseen : firstFew(deck.cards, isAllowed);
-    const [lastId] = state.recent;
+    const [lastId = ''] = state.recent;
     const lastRoom = (deck.byId.get(lastId) ?? tasks.find(task => task.id === lastId))?.roomId;
-    return show(state, (choices.find(task => !lastRoom || task.roomId !== lastRoom) ?? choices[0]).id);
+    const next = choices.find(task => !lastRoom || task.roomId !== lastRoom) ?? choices[0];
+    return next ? show(state, next.id) : state;
 }
 
 function startDay(before: DrawState, tasks: readonly Task[], day: Day): DrawState {
@@ -80,12 +81,9 @@ export function another(state: DrawState, tasks: readonly Task[], day: Day): Dra
 export const stepBack = (state: DrawState): DrawState =>
     state.previousId ? { ...show(state, state.previousId), previousId: undefined } : state;
 
-/** Puts a task on the card as today's one, whatever the filters were. */
+/** Puts a task on the card as today's one. */
 export const pinned = (state: DrawState, taskId: string): DrawState => ({
     ...show(state, taskId),
     pinnedId: taskId,
-    previousId: undefined,
     passes: 0,
-    notToday: state.notToday.filter(id => id !== taskId),
-    ...(state.currentId !== taskId && { maxMinutes: undefined, roomId: undefined }),
 });

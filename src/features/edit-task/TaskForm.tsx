@@ -1,4 +1,4 @@
-import { roomTable } from '@entities/room/room';
+import { inOrder, roomTable } from '@entities/room/room';
 import { useRows } from '@shared/lib/storage/hooks';
 import { typedNumber } from '@shared/lib/text';
 import { Choice } from '@shared/ui/Chip';
@@ -21,7 +21,7 @@ interface Props {
 
 export function TaskForm({ draft, problems, onChange, onSubmit }: Props): ReactNode {
     const { t } = useTranslation();
-    const rooms = [...useRows(roomTable)].sort((a, b) => a.order - b.order);
+    const rooms = inOrder(useRows(roomTable));
     return (
         <>
             <Field

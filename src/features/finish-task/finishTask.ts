@@ -38,7 +38,7 @@ async function recordFinish(tx: Transaction, taskId: string, day: Day): Promise<
 }
 
 /** Brings back the dates and the ticks. What was earned, and any edit made since, stays. */
-async function undoFinish({ before, day, wasLogged }: Finish): Promise<void> {
+async function undoFinish({ before, day, wasLogged }: Finish, also: Options['alsoOnUndo']): Promise<void> {
     await store.transact(async tx => {
         if (!wasLogged) tx.remove(completionLog, completionId(day, before.id));
         const task = await tx.get(taskTable, before.id);
@@ -46,6 +46,7 @@ async function undoFinish({ before, day, wasLogged }: Finish): Promise<void> {
         const ticked = new Set(before.steps.filter(step => step.done).map(step => step.id));
         const steps = task.steps.map(step => ({ ...step, done: ticked.has(step.id) }));
         tx.put(taskTable, { ...task, status: 'open', readyOn: before.readyOn, lastDoneOn: before.lastDoneOn, steps });
+        await also?.(tx);
     });
     latestFinish.set(undefined);
 }
@@ -55,10 +56,15 @@ interface Options {
     day?: Day;
     /** More changes for the same transaction. They are made even if the task is gone or already done. */
     also?: (tx: Transaction) => unknown;
+    /** More changes for the transaction of an Undo. */
+    alsoOnUndo?: (tx: Transaction) => unknown;
 }
 
 /** A one-off task pays once ever, and a repeating chore once a day. */
-export async function finishTask(taskId: string, { day = choreDay(moment()), also }: Options = {}): Promise<void> {
+export async function finishTask(
+    taskId: string,
+    { day = choreDay(moment()), also, alsoOnUndo }: Options = {}
+): Promise<void> {
     const finish = await store.transact(async tx => {
         const recorded = await recordFinish(tx, taskId, day);
         await also?.(tx);
@@ -66,5 +72,5 @@ export async function finishTask(taskId: string, { day = choreDay(moment()), als
     });
     if (!finish) return;
     latestFinish.set(finish);
-    showToast(i18n.t('task.finished', { title: finish.before.title }), () => undoFinish(finish));
+    showToast(i18n.t('task.finished', { title: finish.before.title }), () => undoFinish(finish, alsoOnUndo));
 }

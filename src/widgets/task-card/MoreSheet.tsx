@@ -1,4 +1,4 @@
-import { roomTable } from '@entities/room/room';
+import { inOrder, roomTable } from '@entities/room/room';
 import { pinTask, restCard, setAsideForToday, setFilters, unpinTask } from '@features/draw-card/cardActions';
 import type { Suggestion } from '@features/draw-card/cardView';
 import type { Filters } from '@features/draw-card/drawState';
@@ -23,7 +23,7 @@ interface Props {
 export function MoreSheet({ suggestion, filters, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const navigation = useStack();
-    const rooms = [...useRows(roomTable)].sort((a, b) => a.order - b.order);
+    const rooms = inOrder(useRows(roomTable));
     const task = suggestion?.task;
     const isPinned = suggestion?.reason === 'pinned';
     const closeAnd = (action: () => unknown): Promise<boolean> => {

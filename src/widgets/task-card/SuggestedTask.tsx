@@ -1,5 +1,5 @@
 import { useTimerState } from '@entities/timer/timer';
-import { drawAnother, showPrevious } from '@features/draw-card/cardActions';
+import { drawAnother, putBackOnCard, showPrevious } from '@features/draw-card/cardActions';
 import type { Suggestion } from '@features/draw-card/cardView';
 import { finishTask } from '@features/finish-task/finishTask';
 import { startTask } from '@features/run-timer/startTask';
@@ -21,7 +21,7 @@ export function SuggestedTask({ suggestion, onMore }: { suggestion: Suggestion; 
     const { task, reason, isOnlyOne, canStepBack, offersJustStart } = suggestion;
     const isTiming = useTimerState() === 'running';
     const start = useAction((justStart: boolean) => startTask(task, { justStart }));
-    const finish = useAction(() => finishTask(task.id));
+    const finish = useAction(() => finishTask(task.id, { alsoOnUndo: tx => putBackOnCard(tx, task.id) }));
     const pass = (): Promise<boolean> =>
         attempt(async () => {
             await drawAnother();
