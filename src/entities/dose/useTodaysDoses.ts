@@ -1,5 +1,6 @@
 import { medicationTable } from '@entities/medication/medication';
 import { useMonths, useRows } from '@shared/lib/storage/hooks';
+import { store } from '@shared/lib/storage/instance';
 import { useMoment } from '@shared/lib/time/clock';
 import { monthsFrom, shiftDay, type Day } from '@shared/lib/time/day';
 import { todayAt } from '@shared/lib/time/zone';
@@ -16,6 +17,8 @@ interface TodaysDoses {
     now: number;
     doses: Dose[];
     extras: Dose[];
+    /** Stored answers were lost to damage, so a dose that looks pending may have been logged. */
+    isIncomplete: boolean;
     /** "last taken 12:10", or nothing when it wasn't taken in the last two weeks. */
     lastTakenText(medicationId: string): string | undefined;
 }
@@ -38,6 +41,7 @@ export function useTodaysDoses(): TodaysDoses | undefined {
             now: at.now,
             doses: shownToday(dosesBetween(medications, records, shiftDay(today, -1), today, at), at),
             extras: extrasBetween(medications, records, today, today),
+            isIncomplete: store.isUnreadable(doseLog, today),
             lastTakenText(medicationId) {
                 const record = lastTaken(records, medicationId);
                 return record && describeLastTaken(record, today, t);

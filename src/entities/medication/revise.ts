@@ -67,7 +67,7 @@ export function withBreakEnded(medication: Medication, from: Day, logged: readon
     if (!ended || ended.to < day) return medication;
     const past = from < day ? [{ from, to: shiftDay(day, -1) }] : [];
     const breaks = medication.breaks.flatMap(one => (one === ended ? past : [one]));
-    if (from > day || medication.versions[0].from > day) return { ...medication, breaks };
+    if (from > day || nearestVersion(medication, day).from > day) return { ...medication, breaks };
 
     const resumed = { ...medication, breaks };
     const { time } = wallClock(at.now, at.zone);

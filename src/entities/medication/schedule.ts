@@ -3,14 +3,12 @@ import type { Medication, Schedule, ScheduleVersion, Slot } from './medication';
 
 export type DaySlot = Required<Slot>;
 
-export function versionOn({ versions }: Medication, day: Day): ScheduleVersion | undefined {
-    for (let index = versions.length - 1; index >= 0; index--) if (versions[index].from <= day) return versions[index];
-    return undefined;
-}
+const versionOn = ({ versions }: Medication, day: Day): ScheduleVersion | undefined =>
+    versions.filter(({ from }) => from <= day).at(-1);
 
-/** The version in force, or else the one that is about to start. */
+/** The version in force, or else the one that is about to start. The schema guarantees that there is one. */
 export const nearestVersion = (medication: Medication, day: Day): ScheduleVersion =>
-    versionOn(medication, day) ?? medication.versions[0];
+    versionOn(medication, day) ?? (medication.versions[0] as ScheduleVersion);
 
 export const isOnBreak = ({ breaks }: Medication, day: Day): boolean =>
     breaks.some(({ from, to }) => from <= day && day <= to);
@@ -44,13 +42,13 @@ export interface Period extends Schedule {
 
 /** The stretches with one schedule, oldest first. Each after the first starts with a change. */
 export function periodsOf({ versions, deleted }: Medication): Period[] {
-    return versions
-        .filter((version, index) => !index || !isSameSchedule(version, versions[index - 1]))
-        .map(({ from, doseText, slots, weekdays }, index, changes) => ({
-            from,
-            to: changes[index + 1] ? shiftDay(changes[index + 1].from, -1) : deleted?.on,
-            doseText,
-            slots,
-            weekdays,
-        }));
+    const periods: Period[] = [];
+    for (const { from, doseText, slots, weekdays } of versions) {
+        const period = { from, to: deleted?.on, doseText, slots, weekdays };
+        const last = periods.at(-1);
+        if (last && isSameSchedule(last, period)) continue;
+        if (last) last.to = shiftDay(from, -1);
+        periods.push(period);
+    }
+    return periods;
 }

@@ -34,7 +34,7 @@ export function withTypoFixed(medication: Medication, right: Schedule, today: Da
             : {
                   ...version,
                   doseText: right.doseText,
-                  slots: version.slots.map((slot, index) => ({ ...slot, doseText: right.slots[index].doseText })),
+                  slots: version.slots.map((slot, index) => ({ ...slot, doseText: right.slots[index]?.doseText })),
                   firstDaySlots: version.firstDaySlots?.map(fix),
               }
     );

@@ -37,7 +37,7 @@ export function scheduleOf(draft: Schedule, before: readonly Slot[] = []): Sched
     const slots = [...new Set(typed.map(slot => slot.time))].sort().map(time => {
         const same = typed.filter(slot => slot.time === time);
         const isFree = (old: Slot): boolean => !typed.some(slot => slot.id === old.id && slot.time !== time);
-        const { id } = before.find(old => old.time === time && isFree(old)) ?? same[0];
+        const { id } = before.find(old => old.time === time && isFree(old)) ?? (same[0] as Slot);
         const own = same.map(slot => tidyLine(slot.doseText ?? '')).find(Boolean);
         return { id, time, doseText: own === doseText ? undefined : own };
     });

@@ -23,10 +23,10 @@ interface Props {
 
 export function ExtraDoseDialog({ medications, onClose }: Props): ReactNode {
     const { t } = useTranslation();
-    const [chosenId, setChosenId] = useState(medications[0].id);
+    const [chosenId, setChosenId] = useState<string>();
     const [when, setWhen] = useState(() => wallClock(moment().now, moment().zone));
     const [typed, setTyped] = useState<string>();
-    const medication = medications.find(({ id }) => id === chosenId) ?? medications[0];
+    const medication = medications.find(({ id }) => id === chosenId) ?? (medications[0] as Medication);
     const doseText = typed ?? nearestVersion(medication, when.day).doseText;
 
     const save = useAction(async () => {

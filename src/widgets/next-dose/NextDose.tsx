@@ -62,6 +62,7 @@ export function NextDose(): ReactNode {
                     )
                 }
             />
+            {view.isIncomplete && <Row icon="info" label={t('meds.incomplete')} />}
             {older
                 .filter(dose => dose !== shown)
                 .slice(-OLDER_LINES)

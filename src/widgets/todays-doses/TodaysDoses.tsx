@@ -2,6 +2,7 @@ import type { Dose } from '@entities/dose/dose';
 import { useTodaysDoses } from '@entities/dose/useTodaysDoses';
 import { DoseSheet } from '@features/log-dose/DoseSheet';
 import { Empty } from '@shared/ui/Empty';
+import { Problem } from '@shared/ui/Field';
 import { RowGroup } from '@shared/ui/Rows';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ export function TodaysDoses(): ReactNode {
 
     return (
         <>
+            {view.isIncomplete && <Problem>{t('meds.incomplete')}</Problem>}
             {!groups.length && <Empty icon="sun" title={t('meds.none.title')} hint={t('meds.none.hint')} />}
             {groups.map(({ heading, rows }) => (
                 <RowGroup key={heading} heading={heading}>
