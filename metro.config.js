@@ -8,4 +8,9 @@ config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The benchmark builds a bare shell from the same entry, to compare start-up with.
+if (process.env.BENCH_SHELL)
+    config.resolver.resolveRequest = (context, name, platform) =>
+        context.resolveRequest(context, name === './app/App' ? './bench/BareShell' : name, platform);
+
 module.exports = withNativeWind(config, { input: './app/global.css', inlineRem: 16 });
