@@ -12,10 +12,8 @@ export interface Area {
     pages?: Screens;
     /** Editors and flows, which slide up. */
     modals?: Screens;
-    /** Read before Home is shown. */
+    /** Read before Home is shown. Other tables are read when first used. */
     startupTables?: Table[];
-    /** Read when first shown. */
-    otherTables?: () => Table[];
     /** Mounted beside the screens for as long as the app runs. */
     background?: () => ComponentType;
     /** Clears what lives outside the store, for "Delete all data". */

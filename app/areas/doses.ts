@@ -1,7 +1,6 @@
 import { MedicationEditorScreen } from '@app/modals/MedicationEditorScreen';
 import { MedicationsScreen } from '@app/modals/MedicationsScreen';
 import { MedsScreen } from '@app/tabs/MedsScreen';
-import { doseLog } from '@entities/dose/dose';
 import { medicationTable } from '@entities/medication/medication';
 import type { Area } from './area';
 
@@ -10,5 +9,4 @@ export const dosesArea: Area = {
     pages: { Medications: () => MedicationsScreen },
     modals: { MedicationEditor: () => MedicationEditorScreen },
     startupTables: [medicationTable],
-    otherTables: () => [doseLog],
 };

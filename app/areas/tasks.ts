@@ -1,5 +1,4 @@
 import { TaskEditorScreen } from '@app/modals/TaskEditorScreen';
-import { completionLog } from '@entities/completion/completion';
 import { taskTable } from '@entities/task/task';
 import { drawDocument } from '@features/draw-card/drawState';
 import { Celebration } from '@features/finish-task/Celebration';
@@ -8,6 +7,5 @@ import type { Area } from './area';
 export const tasksArea: Area = {
     modals: { TaskEditor: () => TaskEditorScreen },
     startupTables: [taskTable, drawDocument],
-    otherTables: () => [completionLog],
     background: () => Celebration,
 };

@@ -1,14 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { TabRoutes } from '@shared/config/routes';
 import { classes } from '@shared/ui/classes';
-import { Icon, type IconName } from '@shared/ui/Icon';
+import { Icon, type Glyph } from '@shared/ui/Icon';
 import { Tap } from '@shared/ui/Tap';
 import { Text } from '@shared/ui/Text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-export const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+export const TAB_ICONS: Record<keyof TabRoutes, Glyph> = {
     Home: 'home',
     Timer: 'clock',
     Meds: 'plus-square',

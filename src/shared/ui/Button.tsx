@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { classes } from './classes';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { SpringTap, Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
@@ -17,7 +17,7 @@ interface Props extends TapProps {
     label: string;
     variant?: keyof typeof VARIANTS;
     size?: keyof typeof SIZES;
-    icon?: IconName;
+    icon?: Glyph;
     grow?: boolean;
 }
 
@@ -46,7 +46,7 @@ export function Button({ label, variant = 'filled', size = 'md', icon, className
 }
 
 interface IconButtonProps extends TapProps {
-    icon: IconName;
+    icon: Glyph;
     /** What screen readers say. */
     label: string;
     variant?: keyof typeof VARIANTS | 'bare';

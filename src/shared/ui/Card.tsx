@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { classes } from './classes';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { SpringTap, type TapProps } from './Tap';
 import { Text } from './Text';
 
@@ -13,7 +13,7 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
 
 interface TileProps extends TapProps {
     /** An icon's name, or a picture of one's own. */
-    icon: IconName | Exclude<ReactNode, string>;
+    icon: Glyph | Exclude<ReactNode, string>;
     title: string;
     hint?: string;
 }
@@ -22,7 +22,7 @@ interface TileProps extends TapProps {
 export function Tile({ icon, title, hint, className, children, ...props }: TileProps): ReactNode {
     return (
         <SpringTap grow {...props} className={classes(SURFACE, 'items-center gap-1 px-3', className)}>
-            {typeof icon === 'string' ? <Icon name={icon as IconName} size="xl" /> : icon}
+            {typeof icon === 'string' ? <Icon name={icon as Glyph} size="xl" /> : icon}
             <Text variant="strong" className="mt-2 max-w-full text-center">
                 {title}
             </Text>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { classes } from './classes';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
 interface Props extends TapProps {
     label: string;
-    icon?: IconName;
+    icon?: Glyph;
     /** Given, the chip is a checkbox unless `role` says otherwise. */
     selected?: boolean;
 }

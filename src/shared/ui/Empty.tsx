@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
 interface Props {
-    icon: IconName;
+    icon: Glyph;
     title: string;
     /** What to do next. */
     hint?: string;

@@ -3,12 +3,12 @@ import type { ColorName } from '@shared/config/palette';
 import type { ReactNode } from 'react';
 import { usePalette } from './Themed';
 
-export type IconName = keyof typeof Feather.glyphMap;
+export type Glyph = keyof typeof Feather.glyphMap;
 
 const SIZES = { sm: 16, md: 20, lg: 24, xl: 32 };
 
 interface Props {
-    name: IconName;
+    name: Glyph;
     size?: keyof typeof SIZES;
     color?: ColorName;
 }

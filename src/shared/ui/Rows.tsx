@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from './classes';
-import { Icon, type IconName } from './Icon';
+import { Icon, type Glyph } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
@@ -30,7 +30,7 @@ export function RowGroup({ heading, children }: { heading?: string; children: Re
 interface RowProps extends TapProps {
     label: string;
     hint?: string;
-    icon?: IconName;
+    icon?: Glyph;
     /** Grey text at the end. */
     value?: string;
     /** In place of the chevron; null for an action that opens nothing. */

@@ -37,8 +37,10 @@ export const formatDay = (day: Day, style: keyof typeof DAY_STYLES, language = c
 export function formatTime(time: TimeOfDay, language = currentLanguage()): string {
     const { uses24Hours } = region();
     if (uses24Hours) return time;
-    const hour12 = uses24Hours === false || undefined;
-    return format(minutesOf(time) * MINUTE, language, `time ${hour12}`, { hour: 'numeric', minute: '2-digit', hour12 });
+    const instant = minutesOf(time) * MINUTE;
+    return uses24Hours === false
+        ? format(instant, language, '12 hours', { hour: 'numeric', minute: '2-digit', hour12: true })
+        : format(instant, language, 'time', { timeStyle: 'short' });
 }
 
 const A_SUNDAY = Date.UTC(2023, 0, 1);
