@@ -9,6 +9,7 @@ import { HOUR, MINUTE, SECOND } from '@shared/lib/time/day';
 import { played } from '@test/devices/audio';
 import { answerNotification, pendingNotifications, shownNotifications } from '@test/devices/notifications';
 import { away, find, openApp, restart, setClock, tap, toBackground, toForeground, wait } from '@test/support/app';
+import { dailyMedication, storeMedications } from '@test/support/dailyMedication';
 import { act, screen } from '@testing-library/react-native';
 
 async function inApp(action) {
@@ -69,6 +70,24 @@ test('T3, T4: a pause holds the time, and a stop cancels the notification and ke
     expect((await store.get(taskTable, task.id)).steps.map(step => step.done)).toEqual([true, false]);
     await tap('toast-undo');
     expectLeft('6:20');
+});
+
+test('T4, T8: "Do it" runs a 3-minute task for 3:00, and stopping it leaves the dose reminders', async () => {
+    await storeMedications(dailyMedication('Sample med', ['13:00']));
+    await openApp();
+    await add('Wipe desk', 3);
+    await tap('card-do-it');
+    expectLeft('3:00');
+    await wait(SECOND);
+    const ids = () =>
+        pendingNotifications()
+            .map(({ id }) => id)
+            .sort();
+    const others = ids().filter(id => !id.startsWith('timer'));
+    expect(ids()).toHaveLength(others.length + 1);
+    await tap('timer-stop');
+    expect(ids()).toEqual(others);
+    expect(others.filter(id => id.startsWith('dose')).length).toBeGreaterThanOrEqual(7);
 });
 
 test('T5: it counts on when the clock is set back', async () => {

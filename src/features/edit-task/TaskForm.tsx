@@ -27,6 +27,8 @@ export function TaskForm({ draft, problems, onChange, onSubmit }: Props): ReactN
             <Field
                 variant="hero"
                 autoFocus
+                multiline
+                blurOnSubmit
                 label={t('task.title')}
                 placeholder={t('task.titlePlaceholder')}
                 testID="task-title"

@@ -14,7 +14,7 @@ const SHOWN_MS = 2400;
 const BOUNCE = { damping: 11, stiffness: 220, mass: 0.8 };
 
 const styles = StyleSheet.create({
-    stage: { ...StyleSheet.absoluteFill, alignItems: 'center', pointerEvents: 'none' },
+    stage: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });
 
 function Cheer({ reward }: { reward: Reward | undefined }): ReactNode {
@@ -28,7 +28,10 @@ function Cheer({ reward }: { reward: Reward | undefined }): ReactNode {
     const hop = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - shown.get()) * 48 }] }));
     return (
         <Animated.View style={pop}>
-            <View testID="celebration" className="mx-4 flex-row items-center gap-3 rounded-3xl bg-grass py-4 pl-4 pr-7">
+            <View
+                testID="celebration"
+                className="mx-4 min-h-[136px] flex-row items-center justify-center gap-3 rounded-3xl bg-grass py-4 pl-4 pr-7"
+            >
                 <Animated.View style={hop}>
                     <Bunny size={84} />
                 </Animated.View>
@@ -56,7 +59,7 @@ export function Celebration(): ReactNode {
 
     if (!finish) return null;
     return (
-        <View style={[styles.stage, { paddingTop: insets.top + 64 }]}>
+        <View style={[styles.stage, { paddingTop: insets.top + 60 }]}>
             <Cheer key={finish.before.id} reward={finish.reward} />
         </View>
     );

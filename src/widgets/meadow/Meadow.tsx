@@ -19,7 +19,7 @@ export function Meadow(): ReactNode {
     return (
         <View className="min-h-32 flex-row overflow-hidden rounded-3xl bg-sky px-5">
             <View aria-hidden style={StyleSheet.absoluteFill}>
-                <Svg width="100%" height="100%" viewBox="0 0 360 128" preserveAspectRatio="xMidYMax slice">
+                <Svg width="100%" height="100%" viewBox="0 0 360 128" preserveAspectRatio="xMaxYMax slice">
                     <Circle cx={326} cy={28} r={14} fill={colors.sun} />
                     <Path d="M130 128C190 78 290 74 360 92v36z" fill={colors.moss} />
                     <Path d="M0 106c110-12 240-4 360 6v16H0z" fill={colors.grass} />
